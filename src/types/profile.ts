@@ -1,0 +1,9 @@
+import type { JumpConfig } from "./jump";
+
+export type Profile = {
+  id: string;
+  name: string;
+  config: JumpConfig;
+  createdAt: string;
+  lastUsedAt: string;
+};
