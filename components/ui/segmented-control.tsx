@@ -1,0 +1,69 @@
+import type { ReactElement } from "react";
+import { Pressable, useWindowDimensions, View } from "react-native";
+
+import { mergeClassNames } from "@/lib/class-names";
+
+import { Icon, type Glyph } from "./icon";
+import { Text } from "./text";
+
+type Option<Value> = { value: Value; label: string; glyph?: Glyph };
+
+type Props<Value> = {
+  label: string;
+  options: Option<Value>[];
+  value: Value;
+  onChange(value: Value): void;
+};
+
+/** Above this font scale the options no longer fit one row. */
+const MAX_SINGLE_ROW_FONT_SCALE = 1.1;
+
+export function SegmentedControl<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+}: Props<Value>): ReactElement {
+  const isWrapped = useWindowDimensions().fontScale > MAX_SINGLE_ROW_FONT_SCALE;
+  return (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      className={mergeClassNames("flex-row rounded-[14px] bg-muted", isWrapped && "flex-wrap")}
+    >
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        const color = isSelected ? "primary-foreground" : "muted-foreground";
+        return (
+          <Pressable
+            key={option.value}
+            role="radio"
+            aria-checked={isSelected}
+            onPress={() => onChange(option.value)}
+            className={mergeClassNames(
+              "min-h-11 min-w-11 shrink grow p-[3px] active:opacity-70",
+              isWrapped && "min-w-[50%]",
+            )}
+          >
+            <View
+              className={mergeClassNames(
+                "grow items-center justify-center rounded-[11px] py-1.5",
+                option.glyph ? "px-0.5" : "px-2.5",
+                isSelected && "bg-primary",
+              )}
+            >
+              {option.glyph && <Icon glyph={option.glyph} color={color} size={36} />}
+              <Text
+                variant={option.glyph ? "small" : "label"}
+                color={color}
+                className="text-center"
+              >
+                {option.label}
+              </Text>
+            </View>
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}
