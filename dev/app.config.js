@@ -11,5 +11,5 @@ module.exports = {
   experiments,
   icon: `../${icon}`,
   platforms: ["ios", "android", "web"],
-  web: { favicon: `../${icon}` },
+  web: { favicon: require.resolve(`../${icon}`) },
 };

@@ -1,7 +1,7 @@
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 import Pencil from "lucide-react-native/icons/pencil";
 import Trash from "lucide-react-native/icons/trash";
-import { useRef, useState, type ReactElement } from "react";
+import { useRef, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
@@ -40,15 +40,23 @@ type Props = {
   profile: Profile;
   today: string;
   onLoad(): void;
+  onOpenMenu(): void;
   onRename(): void;
   onDelete(): void;
 };
 
-export function ProfileRow({ profile, today, onLoad, onRename, onDelete }: Props): ReactElement {
+export function ProfileRow({
+  profile,
+  today,
+  onLoad,
+  onOpenMenu,
+  onRename,
+  onDelete,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const { formatAltitudeWithUnit, formatDay } = useFormat();
   const swipeableRef = useRef<SwipeableMethods>(null);
-  const [areActionsOpen, setAreActionsOpen] = useState(false);
+
   const { exitAltFt, position, practiceMode } = profile.config;
   const details = [
     formatAltitudeWithUnit(exitAltFt),
@@ -66,10 +74,10 @@ export function ProfileRow({ profile, today, onLoad, onRename, onDelete }: Props
     <Swipeable
       ref={swipeableRef}
       overshootRight={false}
-      onSwipeableWillOpen={() => setAreActionsOpen(true)}
-      onSwipeableWillClose={() => setAreActionsOpen(false)}
+
       renderRightActions={() => (
-        <View aria-hidden={!areActionsOpen} className="flex-row">
+        // Screen readers reach the same actions through the menu button.
+        <View aria-hidden className="flex-row">
           <SwipeAction
             label={t("profiles.rename")}
             glyph={Pencil}
@@ -106,7 +114,7 @@ export function ProfileRow({ profile, today, onLoad, onRename, onDelete }: Props
           label={t("profiles.actions", { name: profile.name })}
           glyph={Ellipsis}
           color="muted-foreground"
-          onPress={() => swipeableRef.current?.openRight()}
+          onPress={onOpenMenu}
         />
       </View>
     </Swipeable>

@@ -1,11 +1,14 @@
 import BookmarkPlus from "lucide-react-native/icons/bookmark-plus";
+import Pencil from "lucide-react-native/icons/pencil";
+import Trash from "lucide-react-native/icons/trash";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, View } from "react-native";
 
-import { Card, Divider } from "@/components/ui/card";
+import { Card, Divider, RowGroup } from "@/components/ui/card";
 import { DeleteDialog } from "@/components/ui/delete-dialog";
 import { EmptyState } from "@/components/ui/empty-state";
+import { ListRow } from "@/components/ui/list-row";
 import { Sheet } from "@/components/ui/sheet";
 import { getLocalDate } from "@/lib/local-date";
 import { useAppStores, useProfiles } from "@/src/features/stores/stores-context";
@@ -15,7 +18,7 @@ import { ProfileNameDialog } from "./profile-name-dialog";
 import { ProfileRow } from "./profile-row";
 import { SaveProfileButton } from "./save-profile-button";
 
-type OpenDialog = { action: "rename" | "delete"; profile: Profile };
+type OpenDialog = { action: "menu" | "rename" | "delete"; profile: Profile };
 
 export function ProfilesSheet({ onClose }: { onClose(): void }): ReactElement {
   const { t } = useTranslation();
@@ -42,6 +45,7 @@ export function ProfilesSheet({ onClose }: { onClose(): void }): ReactElement {
                     loadProfile(profile);
                     onClose();
                   }}
+                  onOpenMenu={() => setDialog({ action: "menu", profile })}
                   onRename={() => setDialog({ action: "rename", profile })}
                   onDelete={() => setDialog({ action: "delete", profile })}
                 />
@@ -53,6 +57,23 @@ export function ProfilesSheet({ onClose }: { onClose(): void }): ReactElement {
           <SaveProfileButton appearance="button" />
         </View>
       </Sheet>
+      {dialog?.action === "menu" && (
+        <Sheet title={dialog.profile.name} onClose={() => setDialog(null)}>
+          <RowGroup>
+            <ListRow
+              label={t("profiles.rename")}
+              glyph={Pencil}
+              onPress={() => setDialog({ ...dialog, action: "rename" })}
+            />
+            <ListRow
+              label={t("common.delete")}
+              glyph={Trash}
+              color="destructive"
+              onPress={() => setDialog({ ...dialog, action: "delete" })}
+            />
+          </RowGroup>
+        </Sheet>
+      )}
       {dialog?.action === "rename" && (
         <ProfileNameDialog
           title={t("profiles.renameTitle")}

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Circle, G, Polygon, Polyline } from "react-native-svg";
+import { Circle, G, Line, Polygon, Polyline } from "react-native-svg";
 
 import { formatNumber } from "@/lib/format-number";
 import { convertFromFeet } from "@/lib/units";
@@ -18,6 +18,8 @@ const CHART_HEIGHT = 190;
 const ALTITUDE_STEPS = [250, 500, 1000, 2000, 5000, 10_000];
 const TIME_STEPS_S = [10, 15, 30, 60, 120, 180];
 const SAMPLES_PER_PHASE = 8;
+/** A tap's marker sits beside the curve, where its alert's marker cannot cover it. */
+const TAP_MARKER_OFFSET = 22;
 
 /** Plots the flown part of `dive` by phase, and the rest of an aborted dive as a dashed line. */
 export function AltitudeChart({ dive }: { dive: DiveLog }): ReactElement {
@@ -82,9 +84,24 @@ export function AltitudeChart({ dive }: { dive: DiveLog }): ReactElement {
           </G>
         );
       })}
-      {dive.taps.map(({ kind, atS }) => (
-        <DiamondMarker key={kind} x={plot.getX(atS)} y={getY(atS)} color={ALERT_COLORS[kind]} />
-      ))}
+      {dive.taps.map(({ kind, atS }) => {
+        const x = plot.getX(atS);
+        const y = getY(atS);
+        const markerX = x + (x + TAP_MARKER_OFFSET < plot.right ? 1 : -1) * TAP_MARKER_OFFSET;
+        return (
+          <G key={kind} testID={`chart-tap-${kind}`}>
+            <Line
+              x1={x}
+              x2={markerX}
+              y1={y}
+              y2={y}
+              stroke={colors[ALERT_COLORS[kind]]}
+              strokeWidth={1.5}
+            />
+            <DiamondMarker x={markerX} y={y} color={ALERT_COLORS[kind]} />
+          </G>
+        );
+      })}
       {dive.alertsFired.map(({ kind, atS }) => (
         <Circle
           key={kind}

@@ -19,7 +19,7 @@ export function EmptyState({ glyph, color, title, body, children }: Props): Reac
   return (
     <View className="grow items-center justify-center gap-4 px-4 py-6">
       <IconTile glyph={glyph} color={color} size={64} />
-      <View className="max-w-[300px] gap-2">
+      <View className="max-w-[270px] gap-2">
         <Text variant="section" className="text-center">
           {title}
         </Text>

@@ -11,7 +11,7 @@ import {
   type SetStateAction,
 } from "react";
 import { StyleSheet, View } from "react-native";
-import Animated, { FadeIn } from "react-native-reanimated";
+import Animated, { useSharedValue, withTiming } from "react-native-reanimated";
 
 type OverlayHostValue = {
   /** The props that send an rn-primitives Portal to this host. */
@@ -62,8 +62,12 @@ export function OverlayLayer({ children }: { children: ReactNode }): ReactElemen
     return () => setOverlayIds((ids) => ids.filter((overlayId) => overlayId !== id));
   }, [id, setOverlayIds]);
 
+  // An `entering` animation mounts its children invisible, and an invisible input takes no focus.
+  const opacity = useSharedValue(0);
+  useEffect(() => opacity.set(withTiming(1, { duration: 180 })), [opacity]);
+
   return (
-    <Animated.View aria-hidden={isCovered} entering={FadeIn.duration(180)} style={styles.layer}>
+    <Animated.View aria-hidden={isCovered} style={[styles.layer, { opacity }]}>
       {children}
     </Animated.View>
   );

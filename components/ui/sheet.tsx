@@ -66,7 +66,7 @@ export function Sheet({ title, onClose, children }: Props): ReactElement {
                       <View className="h-1 w-10 self-center rounded-full bg-border" />
                       <View className="-mr-1.5 flex-row items-center justify-between pt-1">
                         <DialogPrimitive.Title asChild>
-                          <Text variant="section" className="text-[22px] leading-[28px]">
+                          <Text variant="section" className="flex-1 text-[22px] leading-[28px]">
                             {title}
                           </Text>
                         </DialogPrimitive.Title>
