@@ -1,0 +1,313 @@
+import { screen } from "@testing-library/react-native";
+
+import { launchApp } from "./support/launch-app";
+import { createDive, createProfile, SHORT_JUMP, subtractHours } from "./support/records";
+import {
+  advanceTime,
+  flyToSummary,
+  openTab,
+  pressControl,
+  startDive,
+  tapGesture,
+  touchDown,
+  touchUp,
+} from "./support/user-actions";
+
+async function launchDrill(durationS, config = {}) {
+  const app = await launchApp({ config: { ...SHORT_JUMP, practiceMode: "dialOnly", ...config } });
+  await startDive();
+  await advanceTime(durationS);
+  return app;
+}
+
+async function stopAndReadDive(app) {
+  await pressControl("Stop");
+  return (await app.readStoredDives())[0];
+}
+
+async function openFirstEntry() {
+  await openTab("Log");
+  await pressControl(/Eyes only|Glance/);
+}
+
+describe("the practice mode", () => {
+  test("is Guided by default, and each mode explains itself", async () => {
+    await launchApp();
+    expect(screen.getByRole("radio", { name: "Guided" })).toBeChecked();
+
+    await pressControl("Eyes only", "radio");
+
+    expect(
+      screen.getByText("No digits. Tap Break off and Pull by the dial alone."),
+    ).toBeOnTheScreen();
+  });
+
+  test("shows in a profile's row", async () => {
+    await launchApp({ profiles: [createProfile("Sunday", { practiceMode: "holdToReveal" })] });
+
+    await pressControl("Profiles");
+
+    expect(screen.getByText("14,000 ft · Belly · Glance")).toBeOnTheScreen();
+  });
+});
+
+describe("Eyes only", () => {
+  test("reports a Pull tap 1.0 s after the default crossing, also after a restart", async () => {
+    const app = await launchApp({ config: { practiceMode: "dialOnly" } });
+    await startDive();
+    await advanceTime(62.659);
+
+    await tapGesture("tap-pull");
+    await flyToSummary();
+
+    expect(screen.getByText("3,324 ft")).toBeOnTheScreen();
+    expect(screen.getByText("176 ft low · 1.0 s late")).toBeOnTheScreen();
+    await app.restartApp();
+    await openFirstEntry();
+    expect(screen.getByText("3,324 ft")).toBeOnTheScreen();
+    expect(screen.getByText("176 ft low · 1.0 s late")).toBeOnTheScreen();
+  });
+
+  test("shows no digits, time or altitude label", async () => {
+    await launchDrill(8);
+
+    expect(screen.queryByTestId("altitude-readout", { includeHiddenElements: true })).toBeNull();
+    expect(screen.queryByText(/\d/)).toBeNull();
+    expect(screen.queryByLabelText(/\d/)).toBeNull();
+  });
+
+  test("sounds only the hard deck and the canopy check, but records all four alerts", async () => {
+    const app = await launchDrill(0);
+
+    await flyToSummary();
+
+    expect(app.tones.map(({ kind }) => kind)).toEqual(["hardDeck", "canopyCheck"]);
+    expect((await app.readStoredDives())[0].alertsFired).toHaveLength(4);
+  });
+
+  test("confirms a tap on the button and with a vibration", async () => {
+    const { services } = await launchDrill(12);
+
+    await touchDown("tap-breakoff");
+
+    expect(screen.getByRole("button", { name: "Break off" })).toBeDisabled();
+    expect(services.haptics.playImpact).toHaveBeenCalledTimes(1);
+  });
+
+  test("times a tap at touch-down", async () => {
+    const app = await launchDrill(5);
+
+    await touchDown("tap-pull");
+    await advanceTime(2);
+    await touchUp("tap-pull");
+
+    expect((await stopAndReadDive(app)).taps).toMatchObject([{ atS: expect.closeTo(5, 0) }]);
+  });
+
+  test("reports Missed for both buttons when there is no tap", async () => {
+    await launchDrill(0);
+
+    await flyToSummary();
+
+    expect(screen.getAllByText("Missed")).toHaveLength(2);
+  });
+
+  test("counts Pull before Break off", async () => {
+    const app = await launchDrill(5);
+
+    await tapGesture("tap-pull");
+    await tapGesture("tap-breakoff");
+
+    expect((await stopAndReadDive(app)).taps).toMatchObject([
+      { kind: "pull" },
+      { kind: "breakoff" },
+    ]);
+  });
+
+  test("ignores a second tap", async () => {
+    const app = await launchDrill(5);
+    await tapGesture("tap-pull");
+    await advanceTime(2);
+
+    await tapGesture("tap-pull");
+
+    expect((await stopAndReadDive(app)).taps).toMatchObject([{ atS: expect.closeTo(5, 0) }]);
+  });
+
+  test("ignores a tap during the Surprise wait", async () => {
+    const app = await launchDrill(2, { surprise: true });
+
+    await tapGesture("tap-pull");
+
+    expect((await stopAndReadDive(app)).taps).toEqual([]);
+  });
+
+  test("ignores a tap during a pause", async () => {
+    const app = await launchDrill(5);
+    await tapGesture("pause");
+
+    await tapGesture("tap-pull");
+
+    expect((await stopAndReadDive(app)).taps).toEqual([]);
+  });
+
+  test("ignores the second half of a double tap on Start", async () => {
+    const app = await launchDrill(0.15);
+
+    await tapGesture("tap-pull");
+
+    expect((await stopAndReadDive(app)).taps).toEqual([]);
+  });
+
+  test("keeps the tap of an aborted drill and reports the later target as Not reached", async () => {
+    await launchDrill(8);
+    await tapGesture("tap-breakoff");
+
+    await pressControl("Stop");
+
+    await openFirstEntry();
+    expect(screen.getByText(/ft low · 0.3 s late/)).toBeOnTheScreen();
+    expect(screen.getByText("Not reached")).toBeOnTheScreen();
+  });
+
+  test("reports a target that an aborted drill had passed as Missed", async () => {
+    await launchDrill(9);
+
+    await pressControl("Stop");
+
+    await openFirstEntry();
+    expect(screen.getByText("Missed")).toBeOnTheScreen();
+  });
+
+  test("scores a target below the opening altitude at the canopy rate", async () => {
+    // 1,500 ft is crossed under canopy at 20.3 s.
+    await launchDrill(22.3, { pullFt: 1500 });
+
+    await tapGesture("tap-pull");
+    await flyToSummary();
+
+    expect(screen.getByText("60 ft low · 2.0 s late")).toBeOnTheScreen();
+  });
+});
+
+describe("Glance", () => {
+  const launchGlance = (durationS) => launchDrill(durationS, { practiceMode: "holdToReveal" });
+  const getCover = () => screen.getByTestId("dial-cover");
+
+  test("uncovers the dial only while it is held", async () => {
+    await launchGlance(2);
+    expect(getCover()).toBeVisible();
+
+    await touchDown("reveal");
+    expect(getCover()).not.toBeVisible();
+
+    await touchUp("reveal");
+    expect(getCover()).toBeVisible();
+  });
+
+  test("removes the cover under canopy", async () => {
+    await launchGlance(18);
+
+    expect(screen.queryByTestId("dial-cover")).toBeNull();
+  });
+
+  test("takes a tap while the dial is held", async () => {
+    const app = await launchGlance(5);
+    await touchDown("reveal");
+
+    await tapGesture("tap-breakoff");
+
+    expect(getCover()).not.toBeVisible();
+    expect((await stopAndReadDive(app)).taps).toHaveLength(1);
+  });
+
+  test("shows the dial during a pause, without counting a glance", async () => {
+    const app = await launchGlance(5);
+
+    await tapGesture("pause");
+
+    expect(getCover()).not.toBeVisible();
+    expect((await stopAndReadDive(app)).revealCount).toBe(0);
+  });
+
+  test("ends a held glance at a pause, whose time is no gap", async () => {
+    const app = await launchGlance(2);
+    await touchDown("reveal");
+    await advanceTime(1);
+
+    await tapGesture("pause");
+    await advanceTime(30);
+    await tapGesture("pause");
+    await advanceTime(4);
+
+    expect(getCover()).toBeVisible();
+    expect(await stopAndReadDive(app)).toMatchObject({
+      revealCount: 1,
+      maxRevealGapS: expect.closeTo(4, 0),
+    });
+  });
+
+  test("reports the longest time without a glance up to Canopy", async () => {
+    await launchGlance(2.4);
+    await tapGesture("reveal");
+
+    await flyToSummary();
+
+    expect(screen.getByText("15.0 s")).toBeOnTheScreen();
+  });
+});
+
+describe("the log", () => {
+  function createDrill(hourCount, tapErrorsS) {
+    return createDive({
+      startedAt: subtractHours(hourCount),
+      config: { practiceMode: "dialOnly" },
+      tapErrorsS,
+    });
+  }
+
+  test("marks the taps on the altitude chart", async () => {
+    await launchApp({ dives: [createDrill(1, { pull: 1 })] });
+
+    await openFirstEntry();
+
+    expect(screen.getAllByTestId(/chart-tap/)).toHaveLength(1);
+  });
+
+  test("gives the debrief in metres", async () => {
+    await launchApp({ settings: { unit: "m" }, dives: [createDrill(1, { breakoff: -1 })] });
+
+    await openFirstEntry();
+
+    expect(screen.getByText("54 m high · 1.0 s early")).toBeOnTheScreen();
+  });
+
+  test("has no trend for a single drill", async () => {
+    await launchApp({ dives: [createDrill(1, { pull: 1 })] });
+
+    await openTab("Log");
+
+    expect(screen.queryByText("Timing accuracy")).toBeNull();
+  });
+
+  test("charts the mean error of each drill and marks a miss", async () => {
+    await launchApp({
+      dives: [createDrill(2, { breakoff: -1, pull: 2 }), createDrill(1, { pull: 0.5 })],
+    });
+
+    await openTab("Log");
+
+    expect(screen.getByLabelText(/first: 1.5 s; 0.5 s \(With a missed tap\)$/)).toBeOnTheScreen();
+  });
+
+  test("charts only the last 20 drills", async () => {
+    const dives = Array.from({ length: 21 }, (_, index) =>
+      createDrill(index, { breakoff: index / 10, pull: index / 10 }),
+    );
+    await launchApp({ dives });
+
+    await openTab("Log");
+
+    expect(screen.getByLabelText(/first: 1.9 s; 1.8 s;/)).toBeOnTheScreen();
+  });
+});
