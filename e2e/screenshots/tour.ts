@@ -1,0 +1,20 @@
+import type { Page } from "@playwright/test";
+import type { ParseKeys, TFunction } from "i18next";
+
+import type { Controls } from "../support/preview";
+
+export type TourContext = {
+  page: Page;
+  t: TFunction;
+  /** Taps the topmost control whose name is the translation of `key`. */
+  tapControl(key: ParseKeys, values?: Record<string, unknown>): Promise<void>;
+  advanceSeconds(durationS: number): Promise<void>;
+  captureState(name: string): Promise<void>;
+};
+
+/** One launch of the app that passes through several states. */
+export type Tour = {
+  name: string;
+  controls: Controls;
+  visitStates(context: TourContext): Promise<void>;
+};
