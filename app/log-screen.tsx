@@ -42,19 +42,19 @@ export function LogScreen({ navigation }: TabScreenProps<"Log">): ReactElement {
         ref={listRef}
         testID="log-list"
         data={visibleOverview ? dives : []}
-        contentContainerStyle={{ flexGrow: 1, gap: 12, paddingHorizontal: 16, paddingBottom: 12 }}
-        initialNumToRender={6}
+        contentContainerStyle={{ flexGrow: 1, paddingHorizontal: 16 }}
+        initialNumToRender={4}
         onEndReached={loadNextPage}
         ListEmptyComponent={renderPlaceholder()}
         ListHeaderComponent={
-          <View className="gap-3">
+          <View className="gap-3 pb-3">
             <ScreenTitle title={t("tabs.Log")} />
             {visibleOverview && <WeekCard overview={visibleOverview} />}
             {visibleOverview && <TrendCard points={visibleOverview.trend} />}
           </View>
         }
         renderItem={({ item: dive, index }) => (
-          <View className="gap-2">
+          <View className="gap-2 pb-3">
             {overview && dive.localDate !== dives[index - 1]?.localDate && (
               <Text role="heading" variant="label" color="muted-foreground">
                 {formatDay(dive.localDate, overview.today)}

@@ -61,6 +61,10 @@ export function TouchDownButton({
       if (onTouchUp) scheduleOnRN(onTouchUp, timeS.get());
     });
 
+  function activateButton(): void {
+    (onActivate ?? onTouchDown)(timeS.get());
+  }
+
   const pressedStyle = useAnimatedStyle(() => {
     "worklet";
     return { opacity: isPressed.get() ? pressedOpacity : 1 };
@@ -73,8 +77,10 @@ export function TouchDownButton({
         role="button"
         aria-label={label}
         aria-disabled={isDisabled}
-        accessibilityActions={[{ name: "activate" }]}
-        onAccessibilityAction={() => (onActivate ?? onTouchDown)(timeS.get())}
+        // A double tap arrives as the action under TalkBack, and as the tap under VoiceOver.
+        accessibilityActions={[{ name: "activate", label }]}
+        onAccessibilityAction={activateButton}
+        onAccessibilityTap={activateButton}
         style={[{ pointerEvents: "box-only" }, style, pressedStyle]}
       >
         {children}

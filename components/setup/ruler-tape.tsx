@@ -20,7 +20,7 @@ type SegmentProps = { numberedValue: number; grid: Grid };
 function TapeSegment({ numberedValue, grid }: SegmentProps): ReactElement {
   const colors = useColors();
   const language = useSettings((settings) => settings.language);
-  const isNumberInRange = numberedValue >= grid.min && numberedValue <= grid.max;
+
   const tickPath = [-4, -3, -2, -1, 1, 2, 3, 4, 5]
     .filter((offset) => {
       const value = numberedValue - offset * grid.step;
@@ -39,25 +39,22 @@ function TapeSegment({ numberedValue, grid }: SegmentProps): ReactElement {
       style={{ position: "absolute", top: getTapeY(numberedValue, grid) - NUMBERED_TICK_Y }}
     >
       <Path d={tickPath} stroke={colors["muted-foreground"]} strokeOpacity={0.6} />
-      {isNumberInRange && (
-        <>
-          <Path
-            d={`M${RULER_WIDTH} ${NUMBERED_TICK_Y} h-19`}
-            stroke={colors.foreground}
-            strokeWidth={2}
-          />
-          <SvgText
-            x={RULER_WIDTH - 23}
-            y={NUMBERED_TICK_Y + 4.5}
-            fill={colors.foreground}
-            fontFamily={FONT_FAMILIES.numeric}
-            fontSize={13}
-            textAnchor="end"
-          >
-            {formatNumber(numberedValue, language)}
-          </SvgText>
-        </>
-      )}
+
+      <Path
+        d={`M${RULER_WIDTH} ${NUMBERED_TICK_Y} h-19`}
+        stroke={colors.foreground}
+        strokeWidth={2}
+      />
+      <SvgText
+        x={RULER_WIDTH - 23}
+        y={NUMBERED_TICK_Y + 4.5}
+        fill={colors.foreground}
+        fontFamily={FONT_FAMILIES.numeric}
+        fontSize={13}
+        textAnchor="end"
+      >
+        {formatNumber(numberedValue, language)}
+      </SvgText>
     </Svg>
   );
 }
