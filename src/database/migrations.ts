@@ -35,8 +35,8 @@ const MIGRATIONS = [
     maxRevealGapS REAL
   );
   CREATE INDEX divesByDate ON dives (localDate, startedAt, id);
-  CREATE INDEX divesByStatus ON dives (status, localDate);
-  CREATE INDEX divesWithTaps ON dives (status, startedAt) WHERE taps <> '[]';`,
+  CREATE INDEX completedDives ON dives (localDate) WHERE status = 'completed';
+  CREATE INDEX scoredDrills ON dives (startedAt) WHERE status = 'completed' AND taps <> '[]';`,
 ];
 
 export const SCHEMA_VERSION = MIGRATIONS.length;

@@ -75,6 +75,27 @@ test("days practised counts the dates of completed dives in all weeks", async ()
   expect((await readStatistics(database, "2027-01-09")).practisedDayCount).toBe(2);
 });
 
+test("every query of the log uses an index and sorts nothing", async () => {
+  const database = await createDatabase([]);
+  const selectRows = jest.spyOn(database, "selectRows");
+  await readDives(database, 30);
+  await readDives(database, 30, createDive());
+  await readStatistics(database, "2027-01-09");
+  await readScoredDrills(database, 20);
+
+  const plans = await Promise.all(
+    selectRows.mock.calls.map(([sql, parameters]) =>
+      database.selectRows(`EXPLAIN QUERY PLAN ${sql}`, parameters),
+    ),
+  );
+
+  expect(plans).toEqual(
+    Array(5).fill([
+      expect.objectContaining({ detail: expect.stringMatching(/USING (COVERING )?INDEX/) }),
+    ]),
+  );
+});
+
 test("scored drills leave out aborted drills and drills with no tap", async () => {
   const config = { practiceMode: "dialOnly" };
   const scoredDrill = createDive({ config, tapErrorsS: { pull: 1 } });
