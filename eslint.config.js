@@ -58,6 +58,8 @@ module.exports = defineConfig([
     ignores: TEST_FILES,
     rules: {
       "import/no-restricted-paths": ["error", { zones: layerZones }],
+      // The app makes no network request.
+      "no-restricted-globals": ["error", "fetch", "XMLHttpRequest", "WebSocket"],
       "@typescript-eslint/explicit-function-return-type": ["error", { allowExpressions: true }],
     },
   },

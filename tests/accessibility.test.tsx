@@ -66,6 +66,17 @@ test("a screen reader can press a drill button", async () => {
   expect(screen.getByRole("button", { name: "Break off" })).toBeDisabled();
 });
 
+test("VoiceOver's double tap pauses the dive", async () => {
+  await launchApp();
+  await startDive();
+
+  await act(async () =>
+    fireEvent(screen.getByRole("button", { name: "Pause" }), "accessibilityTap"),
+  );
+
+  expect(screen.getByText("Paused")).toBeOnTheScreen();
+});
+
 test("a screen reader toggles the cover of the dial", async () => {
   await launchApp({ config: { practiceMode: "holdToReveal" } });
   await startDive();

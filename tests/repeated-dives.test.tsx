@@ -1,19 +1,28 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+
 import { countDeviceListeners } from "./support/device-events";
 import { launchApp } from "./support/launch-app";
-import { advanceTime, flyToSummary, startDive } from "./support/user-actions";
 
-/** Under canopy after 7 s. */
-const SHORTEST_JUMP = {
+/** Under canopy after 7 s, and on the ground after 97 s. */
+const JUMP = {
   exitAltFt: 3000,
   breakoffFt: 2900,
   pullFt: 2800,
   openingFt: 2900,
   canopyRateFps: 30,
 };
+/** Few frames keep 200 dives fast. The gap is below the 1 s at which the clock discards it. */
+const FRAME_INTERVAL_MS = 900;
 
-async function countResourcesAtSummary() {
-  await flyToSummary();
-  await advanceTime(2);
+async function pressAndWait(label: string, durationMs: number) {
+  await act(async () => fireEvent.press(screen.getByText(label)));
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+async function flyDive(startLabel: string) {
+  await pressAndWait(startLabel, 10_000);
+  await pressAndWait("Fast-forward ×10", 15_000);
+  await act(() => jest.advanceTimersByTimeAsync(3000));
   return {
     timerCount: jest.getTimerCount(),
     listenerCount: countDeviceListeners(),
@@ -22,15 +31,15 @@ async function countResourcesAtSummary() {
 }
 
 test("200 dives through Again add no timer, listener or frame callback", async () => {
-  const app = await launchApp({ config: SHORTEST_JUMP });
-  await startDive();
-  const expectedCounts = await countResourcesAtSummary();
+  const app = await launchApp({ config: JUMP });
+  globalThis.requestAnimationFrame = (callback) =>
+    setTimeout(() => callback(performance.now()), FRAME_INTERVAL_MS);
+  const expectedCounts = await flyDive("Start");
 
   for (let diveNumber = 2; diveNumber <= 200; diveNumber += 1) {
-    await startDive("Again");
-    expect(await countResourcesAtSummary()).toEqual(expectedCounts);
+    expect(await flyDive("Again")).toEqual(expectedCounts);
   }
 
   expect(app.tones).toHaveLength(800);
   expect(await app.readStoredDives()).toHaveLength(200);
-}, 900_000);
+}, 600_000);
