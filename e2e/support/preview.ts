@@ -8,9 +8,9 @@ const WRITE_SETTLE_MS = 700;
 export type Controls = Partial<typeof globalThis.devControls>;
 export type Point = { x: number; y: number };
 
-/** Opens the preview at NOW with a clock that tests can advance. Ads are off unless requested. */
-export async function openPreview(page: Page, controls: Controls = { seed: {} }) {
-  await page.addInitScript(
+/** Sets the stand-ins' controls for every load of `page`. Ads are off unless requested. */
+export function setInitialControls(page: Page, controls: Controls) {
+  return page.addInitScript(
     (values) => {
       // A reload keeps window.name, and must find only what the app stored.
       globalThis.devControls = window.name ? { ...values, seed: undefined } : values;
@@ -18,6 +18,11 @@ export async function openPreview(page: Page, controls: Controls = { seed: {} })
     },
     { adMode: "refuses", ...controls },
   );
+}
+
+/** Opens the preview at NOW, with a clock that tests can advance. */
+export async function openPreview(page: Page, controls: Controls = { seed: {} }) {
+  await setInitialControls(page, controls);
   await page.clock.install({ time: NOW });
   await page.goto("/");
   await page.getByRole("button").first().waitFor();
