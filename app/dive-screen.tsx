@@ -13,8 +13,8 @@ import { isDrill } from "@/src/features/drills/scoring";
 import { useAppStores, useDive } from "@/src/features/stores/stores-context";
 import type { JumpConfig } from "@/src/types/jump";
 
-/** The height of one row of buttons with its margin. */
-const BUTTON_ROW_HEIGHT = 60;
+/** Done and Again, with their margin. The toast sits above the buttons. */
+const SUMMARY_BUTTONS_HEIGHT = 60;
 
 function DiveRun({ config }: { config: JumpConfig }): ReactElement {
   const { checkVolume } = useAppStores();
@@ -39,9 +39,11 @@ export function DiveScreen(): ReactElement | null {
   const config = useDive((state) => state.dive?.config);
   const { bottom } = useScreenInsets();
   const { panelHeight } = useFlightLayout();
+  const hasLanded = useDive((state) => state.phase === "landed");
   if (!config) return null;
 
-  const buttonsHeight = isDrill(config) ? panelHeight + 8 : BUTTON_ROW_HEIGHT;
+  const flightButtonsHeight = isDrill(config) ? panelHeight + 8 : 0;
+  const buttonsHeight = hasLanded ? SUMMARY_BUTTONS_HEIGHT : flightButtonsHeight;
   return (
     <>
       <OverlayHost>

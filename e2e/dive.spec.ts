@@ -90,6 +90,16 @@ test("one finger holds the dial while another taps Break off", async ({ page }) 
   await expect(page.getByTestId("dial-cover")).toHaveCSS("opacity", "1");
 });
 
+test("the pause button is released after Resume", async ({ page }) => {
+  await startDive(page);
+  await getButton(page, "Pause").click();
+
+  await getButton(page, "Resume").click();
+  await page.clock.runFor(100);
+
+  await expect(getButton(page, "Pause")).toHaveCSS("opacity", "1");
+});
+
 test("the drill buttons do not move when an alert label and fast-forward appear", async ({
   page,
 }) => {

@@ -1,4 +1,5 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { Dimensions } from "react-native";
 
 import { pressAndroidBack } from "./support/device-events";
 import { launchApp } from "./support/launch-app";
@@ -64,6 +65,18 @@ describe("saving", () => {
     await saveProfileAs(" alpha ");
 
     expect(screen.getByRole("button", { name: "alpha (2)" })).toBeOnTheScreen();
+  });
+
+  test("keeps the typed name when the window shrinks", async () => {
+    await launchApp();
+    act(() => Dimensions.set({ window: { width: 390, height: 844, scale: 2, fontScale: 1 } }));
+    await pressControl("Save as profile");
+    fireEvent.changeText(screen.getByLabelText("Profile name"), "Sunday");
+
+    act(() => Dimensions.set({ window: { width: 390, height: 500, scale: 2, fontScale: 1 } }));
+    await pressControl("Save");
+
+    expect(screen.getByRole("button", { name: "Sunday" })).toBeOnTheScreen();
   });
 
   test("acts once on a double tap", async () => {

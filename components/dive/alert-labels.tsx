@@ -22,7 +22,9 @@ import type { Alert } from "@/src/types/jump";
 const LABEL_DURATION_MS = 1500;
 /** Two flashes a second, below the three that can trigger a seizure. */
 const HALF_FLASH_MS = 250;
-const FLASH_OPACITY = 0.72;
+const FLASH_OPACITY = 0.8;
+/** A longer name needs smaller type to stay on one line of a narrow screen. */
+const MAX_LARGE_NAME_LENGTH = 14;
 
 function AlertLabel({ alert }: { alert: Alert }): ReactElement {
   const { t } = useTranslation();
@@ -58,7 +60,11 @@ function AlertLabel({ alert }: { alert: Alert }): ReactElement {
         variant="section"
         color="primary-foreground"
         maxFontSizeMultiplier={1}
-        className={name.length > 14 ? "flex-1" : "flex-1 text-[24px] leading-[28px]"}
+        className={
+          name.length > MAX_LARGE_NAME_LENGTH
+            ? "flex-1 text-[16px]"
+            : "flex-1 text-[22px] leading-[28px]"
+        }
       >
         {name}
       </Text>

@@ -31,11 +31,13 @@ function ElapsedTime(): ReactElement {
 
 function PauseButton({ timeS }: { timeS: SharedValue<number> }): ReactElement {
   const { t } = useTranslation();
-  const { pauseDive, resumeDive } = useAppStores().dive.getState();
+  const { dive } = useAppStores();
   const isPaused = useDive((state) => state.pauseReason === "user");
 
+  // It reads the store, not isPaused: the gesture receives a new callback only after a delay.
   function togglePause(touchTimeS: number): void {
-    if (isPaused) resumeDive();
+    const { pauseReason, pauseDive, resumeDive } = dive.getState();
+    if (pauseReason === "user") resumeDive();
     else pauseDive("user", touchTimeS);
   }
 
@@ -45,6 +47,8 @@ function PauseButton({ timeS }: { timeS: SharedValue<number> }): ReactElement {
       gestureId="pause"
       timeS={timeS}
       onTouchDown={togglePause}
+      // The target keeps its width, so it is still under the finger when Resume turns into Pause.
+      style={{ minWidth: 112, alignItems: "flex-end" }}
     >
       {isPaused ? (
         <View className="h-11 flex-row items-center gap-1.5 rounded-full bg-primary px-4">

@@ -11,22 +11,25 @@ import { SEVERITY_STYLES } from "@/components/ui/severity";
 import { Text } from "@/components/ui/text";
 import { useAnnouncement } from "@/components/ui/use-announcement";
 import { useAppStores } from "@/src/features/stores/stores-context";
+import { useColors } from "@/src/theme/theme-context";
 
 function NoticeCard(): ReactElement | null {
   const { t } = useTranslation();
+  const colors = useColors();
   const notice = useStore(useAppStores().notices, (state) => state.notice);
   const message = notice && t(`notices.${notice.key}`);
   useAnnouncement(message);
   if (!notice) return null;
+  const { glyph, color } = SEVERITY_STYLES[notice.severity];
 
   return (
     // A toast never takes a touch from the control under it.
     <View className="w-full px-4" style={{ pointerEvents: "none" }}>
       <Card
         className="flex-row items-center gap-3 py-3"
-        style={{ boxShadow: "0 6px 20px rgba(3, 7, 14, 0.25)" }}
+        style={{ borderColor: colors[color], boxShadow: "0 6px 20px rgba(3, 7, 14, 0.25)" }}
       >
-        <Icon {...SEVERITY_STYLES[notice.severity]} />
+        <Icon glyph={glyph} color={color} />
         <Text className="flex-1" maxFontSizeMultiplier={1.5}>
           {message}
         </Text>

@@ -1,6 +1,6 @@
 import Check from "lucide-react-native/icons/check";
 import List from "lucide-react-native/icons/list";
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView } from "react-native";
 import { shallow } from "zustand/shallow";
@@ -8,8 +8,9 @@ import { shallow } from "zustand/shallow";
 import { Chip } from "@/components/ui/chip";
 import { useConfig, useProfiles } from "@/src/features/stores/stores-context";
 
-import { ProfilesSheet } from "./profiles-sheet";
 import { SaveProfileButton } from "./save-profile-button";
+
+export type ProfileActions = { openSheet(): void; openSaveDialog(): void };
 
 function ProfileChip({ id }: { id: string }): ReactElement | null {
   const profile = useProfiles((state) => state.profiles.find((candidate) => candidate.id === id));
@@ -26,32 +27,29 @@ function ProfileChip({ id }: { id: string }): ReactElement | null {
   );
 }
 
+type Props = { actions: ProfileActions; isInFooter?: boolean };
+
 /** The row of recent profiles. In the footer it is wide enough to hold the save control as well. */
-export function ProfileChips({ isInFooter = false }: { isInFooter?: boolean }): ReactElement {
+export function ProfileChips({ actions, isInFooter = false }: Props): ReactElement {
   const { t } = useTranslation();
   const chipIds = useProfiles((state) => state.chipIds);
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-
   return (
-    <>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        contentContainerClassName={isInFooter ? "gap-1.5 px-4" : "gap-1.5"}
-      >
-        {/* The label gives way, so that the most recent profile is on screen in every language. */}
-        <Chip
-          label={t("profiles.title")}
-          glyph={List}
-          isLabelHidden={chipIds.length > 0}
-          onPress={() => setIsSheetOpen(true)}
-        />
-        {isInFooter && <SaveProfileButton appearance="chip" />}
-        {chipIds.map((id) => (
-          <ProfileChip key={id} id={id} />
-        ))}
-      </ScrollView>
-      {isSheetOpen && <ProfilesSheet onClose={() => setIsSheetOpen(false)} />}
-    </>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      contentContainerClassName={isInFooter ? "gap-1.5 px-4" : "gap-1.5"}
+    >
+      {/* The label gives way, so that the most recent profile is on screen in every language. */}
+      <Chip
+        label={t("profiles.title")}
+        glyph={List}
+        isLabelHidden={chipIds.length > 0}
+        onPress={actions.openSheet}
+      />
+      {isInFooter && <SaveProfileButton appearance="chip" onPress={actions.openSaveDialog} />}
+      {chipIds.map((id) => (
+        <ProfileChip key={id} id={id} />
+      ))}
+    </ScrollView>
   );
 }

@@ -82,7 +82,7 @@ export function ProfileNameDialog({
             "min-h-12 rounded-tile border-2 bg-background px-3 py-2 font-inter-medium text-[16px] text-foreground",
             visibleError ? "border-destructive" : "border-primary",
           )}
-          style={{ outlineWidth: 0 }}
+          style={{ outlineStyle: "solid", outlineWidth: 0 }}
         />
         {visibleError && (
           <InlineMessage

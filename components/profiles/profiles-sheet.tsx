@@ -20,7 +20,9 @@ import { SaveProfileButton } from "./save-profile-button";
 
 type OpenDialog = { action: "menu" | "rename" | "delete"; profile: Profile };
 
-export function ProfilesSheet({ onClose }: { onClose(): void }): ReactElement {
+type Props = { onSaveProfile(): void; onClose(): void };
+
+export function ProfilesSheet({ onSaveProfile, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const { services } = useAppStores();
   const { profiles, loadProfile, renameProfile, removeProfile } = useProfiles((state) => state);
@@ -54,7 +56,7 @@ export function ProfilesSheet({ onClose }: { onClose(): void }): ReactElement {
           </Card>
         )}
         <View className="pt-4">
-          <SaveProfileButton appearance="button" />
+          <SaveProfileButton appearance="button" onPress={onSaveProfile} />
         </View>
       </Sheet>
       {dialog?.action === "menu" && (

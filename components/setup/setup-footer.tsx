@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 
-import { ProfileChips } from "@/components/profiles/profile-chips";
+import { ProfileChips, type ProfileActions } from "@/components/profiles/profile-chips";
 import { Button } from "@/components/ui/button";
 import { Icon } from "@/components/ui/icon";
 import { SEVERITY_STYLES } from "@/components/ui/severity";
@@ -15,9 +15,19 @@ import { useConfig } from "@/src/features/stores/stores-context";
 import { SurpriseField } from "./choice-fields";
 import { FIELD_LABEL_KEYS } from "./field-labels";
 
-type Props = { isCompact: boolean; onStart(): void; onShowField(field: SliderField): void };
+type Props = {
+  isCompact: boolean;
+  profileActions: ProfileActions;
+  onStart(): void;
+  onShowField(field: SliderField): void;
+};
 
-export function SetupFooter({ isCompact, onStart, onShowField }: Props): ReactElement {
+export function SetupFooter({
+  isCompact,
+  profileActions,
+  onStart,
+  onShowField,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const invalidField = useConfig((config) => findViolatedRule(config)?.field);
 
@@ -27,7 +37,7 @@ export function SetupFooter({ isCompact, onStart, onShowField }: Props): ReactEl
         <>
           <SurpriseField className="min-h-11 px-0" />
           <View className="-mx-4">
-            <ProfileChips isInFooter />
+            <ProfileChips actions={profileActions} isInFooter />
           </View>
         </>
       )}

@@ -3,7 +3,7 @@ import { useImperativeHandle, useRef, type ReactElement, type Ref } from "react"
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 
-import { ProfileChips } from "@/components/profiles/profile-chips";
+import { ProfileChips, type ProfileActions } from "@/components/profiles/profile-chips";
 import { SaveProfileButton } from "@/components/profiles/save-profile-button";
 import { Button } from "@/components/ui/button";
 import { RowGroup } from "@/components/ui/card";
@@ -32,10 +32,11 @@ function OrderWarning(): ReactElement | null {
 type Props = {
   /** Moves Surprise and the profile controls from the footer into the form. */
   isCompact: boolean;
+  profileActions: ProfileActions;
   ref: Ref<SetupFormHandle>;
 };
 
-export function SetupForm({ isCompact, ref }: Props): ReactElement {
+export function SetupForm({ isCompact, profileActions, ref }: Props): ReactElement {
   const { t } = useTranslation();
   const { updateConfig } = useAppStores().settings.getState();
   const scrollViewRef = useRef<ScrollView>(null);
@@ -60,7 +61,7 @@ export function SetupForm({ isCompact, ref }: Props): ReactElement {
       <View ref={contentRef} collapsable={false} className="gap-3 pb-3 pl-4 pr-2.5">
         <ScreenTitle title={t("tabs.Setup")} />
         <ExitCard />
-        {isCompact && <ProfileChips />}
+        {isCompact && <ProfileChips actions={profileActions} />}
         <PositionField />
         <Section title={t("setup.alerts")} note={t("setup.alertsNote")}>
           <RowGroup>
@@ -87,7 +88,7 @@ export function SetupForm({ isCompact, ref }: Props): ReactElement {
             <RowGroup>
               <SurpriseField />
             </RowGroup>
-            <SaveProfileButton appearance="button" />
+            <SaveProfileButton appearance="button" onPress={profileActions.openSaveDialog} />
           </>
         )}
         <Button

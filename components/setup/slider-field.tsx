@@ -74,7 +74,7 @@ export function SliderField({ field, alertKind, ref }: Props): ReactElement {
           )}
           <View className="-mt-1 flex-row flex-wrap items-baseline justify-between gap-x-2">
             {alertKind ? (
-              <Text variant="caption" color="muted-foreground">
+              <Text variant="caption" color="muted-foreground" maxFontSizeMultiplier={1.4}>
                 {t(`tones.${alertKind}`)}
               </Text>
             ) : (

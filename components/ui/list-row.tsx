@@ -6,6 +6,7 @@ import type { ColorToken } from "@/src/theme/tokens";
 
 import { Icon, type Glyph } from "./icon";
 import { Text } from "./text";
+import { useIsLargeText } from "./use-is-large-text";
 
 export type ListRowProps = Omit<PressableProps, "children" | "style"> & {
   label: string;
@@ -24,6 +25,7 @@ export function ListRow({
   children,
   ...props
 }: ListRowProps): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <Pressable
       role="button"
@@ -33,7 +35,7 @@ export function ListRow({
       )}
       {...props}
     >
-      {glyph && <Icon glyph={glyph} color={color} />}
+      {glyph && !isLargeText && <Icon glyph={glyph} color={color} />}
       <View className="flex-1">
         <Text color={color}>{label}</Text>
       </View>

@@ -1,10 +1,11 @@
 import type { ReactElement } from "react";
-import { Pressable, useWindowDimensions, View } from "react-native";
+import { Pressable, View } from "react-native";
 
 import { mergeClassNames } from "@/lib/class-names";
 
 import { Icon, type Glyph } from "./icon";
 import { Text } from "./text";
+import { useIsLargeText } from "./use-is-large-text";
 
 type Option<Value> = { value: Value; label: string; glyph?: Glyph };
 
@@ -15,21 +16,21 @@ type Props<Value> = {
   onChange(value: Value): void;
 };
 
-/** Above this font scale the options no longer fit one row. */
-const MAX_SINGLE_ROW_FONT_SCALE = 1.1;
-
 export function SegmentedControl<Value extends string>({
   label,
   options,
   value,
   onChange,
 }: Props<Value>): ReactElement {
-  const isWrapped = useWindowDimensions().fontScale > MAX_SINGLE_ROW_FONT_SCALE;
+  const isWrapped = useIsLargeText();
   return (
     <View
       role="radiogroup"
       aria-label={label}
-      className={mergeClassNames("flex-row rounded-[14px] bg-muted", isWrapped && "flex-wrap")}
+      className={mergeClassNames(
+        "flex-row rounded-[14px] bg-muted",
+        isWrapped && "w-full flex-wrap",
+      )}
     >
       {options.map((option) => {
         const isSelected = option.value === value;
@@ -42,13 +43,14 @@ export function SegmentedControl<Value extends string>({
             onPress={() => onChange(option.value)}
             className={mergeClassNames(
               "min-h-11 min-w-11 shrink grow p-[3px] active:opacity-70",
+              option.glyph && "min-w-[22%]",
               isWrapped && "min-w-[50%]",
             )}
           >
             <View
               className={mergeClassNames(
                 "grow items-center justify-center rounded-[11px] py-1.5",
-                option.glyph ? "px-0.5" : "px-2.5",
+                option.glyph ? "justify-start px-0.5" : "px-2.5",
                 isSelected && "bg-primary",
               )}
             >

@@ -26,7 +26,7 @@ const getTextClassName = cva("", {
 });
 
 /** Headings are large already, and a single word must still fit a line at 200% text size. */
-const MAX_FONT_SCALES: Partial<Record<string, number>> = { display: 1, title: 1.3, section: 1.5 };
+const MAX_FONT_SCALES: Partial<Record<string, number>> = { display: 1, title: 1.3, section: 1.7 };
 
 export type TextProps = NativeTextProps &
   VariantProps<typeof getTextClassName> & { color?: ColorToken };

@@ -67,7 +67,13 @@ export const DIVE_TOURS: Tour[] = [
   },
   {
     name: "eyes-only",
-    controls: { seed: { config: { ...SHORT_JUMP, practiceMode: "dialOnly" } } },
+    controls: {
+      adMode: "ok",
+      seed: {
+        settings: { divesSinceInterstitial: 2 },
+        config: { ...SHORT_JUMP, practiceMode: "dialOnly" },
+      },
+    },
     async visitStates({ tapControl, advanceSeconds, captureState }) {
       await tapControl("setup.start");
       await advanceSeconds(6.5);
@@ -78,6 +84,9 @@ export const DIVE_TOURS: Tour[] = [
       await tapControl("dive.fastForward", { scale: 10 });
       await advanceSeconds(6);
       await captureState("drill-debrief-missed");
+      await tapControl("dive.done");
+      await advanceSeconds(1);
+      await captureState("interstitial-placeholder");
     },
   },
   {

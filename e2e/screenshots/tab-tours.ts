@@ -4,6 +4,9 @@ import { DRILLS, GUIDED_DIVES, PROFILES } from "./sample-data";
 import type { Tour } from "./tour";
 import { createTouchScreen, getCenter, setControls } from "../support/preview";
 
+/** The preview has no keyboard, so the viewport shrinks by this height instead. */
+const KEYBOARD_HEIGHT = 300;
+
 function scrollToText(page: Page, text: string) {
   return page
     .getByText(text, { exact: true })
@@ -27,6 +30,10 @@ export const TAB_TOURS: Tour[] = [
       await tapControl("profiles.saveAs");
       await tapControl("common.save");
       await captureState("profile-name-blank");
+      const viewport = page.viewportSize()!;
+      await page.setViewportSize({ ...viewport, height: viewport.height - KEYBOARD_HEIGHT });
+      await captureState("profile-name-above-keyboard");
+      await page.setViewportSize(viewport);
       await setControls(page, { failingSql: "INTO profiles" });
       await page.getByRole("textbox").fill("Sunday 13k");
       await tapControl("common.save");

@@ -117,7 +117,7 @@ export const de: Translation = {
     pause: "Pause",
     paused: "Pausiert",
     resume: "Weiter",
-    abort: "Abbrechen",
+    abort: "Sprung abbrechen",
     interruptedTitle: "Sprung pausiert",
     interruptedBody:
       "Mach an derselben Stelle weiter oder brich ab. Der Sprung bleibt im Sprungbuch.",
