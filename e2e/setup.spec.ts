@@ -4,6 +4,7 @@ import { createDive, createProfile } from "@/tests/support/records";
 
 import {
   createTouchScreen,
+  freezeClock,
   getButton,
   getCenter,
   openPreview,
@@ -88,9 +89,16 @@ test("a fling carries the ruler beyond the finger and ends on the grid", async (
   const ruler = getSlider(page, "Exit altitude");
   const touchScreen = await createTouchScreen(page);
 
+  // On a frozen clock, the finger's velocity does not depend on the machine's load.
+  await freezeClock(page);
+
   await touchScreen.pressFinger(0, await getCenter(ruler));
-  await touchScreen.moveFinger(0, { x: 0, y: 220 }, 6);
+  for (let frameIndex = 0; frameIndex < 11; frameIndex += 1) {
+    await page.clock.runFor(16);
+    await touchScreen.moveFinger(0, { x: 0, y: 20 }, 1);
+  }
   await touchScreen.liftFinger(0);
+  await page.clock.runFor(1000);
 
   // The finger itself covers at most 2,000 ft.
   await expect(ruler).toHaveAttribute("aria-valuetext", /^(16,[1-9]|1[7-9],\d|2\d,\d)00\sft$/);

@@ -10,15 +10,22 @@ const nativeConfig = JSON.parse(
 const { manifest } = nativeConfig.android.manifest;
 const { infoPlist } = nativeConfig.ios;
 
-function listBundledSources(platform: string): string[] {
+function readSourceMap(platform: string): { sources: string[]; sourcesContent: string[] } {
   const directory = `dist/_expo/static/js/${platform}`;
   const mapName = readdirSync(directory).find((name) => name.endsWith(".map"));
-  return JSON.parse(readFileSync(`${directory}/${mapName}`, "utf8")).sources;
+  return JSON.parse(readFileSync(`${directory}/${mapName}`, "utf8"));
 }
 
 for (const platform of ["ios", "android"]) {
+  test(`the ${platform} bundle contains the compiled class names`, () => {
+    const { sources, sourcesContent } = readSourceMap(platform);
+    const stylesIndex = sources.findIndex((source) => source.endsWith(`.cache/${platform}.js`));
+
+    assert.match(sourcesContent[stylesIndex], /"rounded-card"/);
+  });
+
   test(`the ${platform} bundle contains nothing from dev/ or the tests`, () => {
-    const sources = listBundledSources(platform);
+    const { sources } = readSourceMap(platform);
 
     assert.ok(sources.includes("/src/services/ad-provider.ts"));
     assert.deepEqual(

@@ -3,7 +3,7 @@ import type { Locator, Page } from "@playwright/test";
 import { NOW } from "@/tests/support/records";
 
 /** The time that a control's animation and the SQLite worker get to finish. */
-const WRITE_SETTLE_MS = 700;
+const WRITE_SETTLE_MS = 1000;
 
 export type Controls = Partial<typeof globalThis.devControls>;
 export type Point = { x: number; y: number };
