@@ -21,7 +21,7 @@ export function SegmentedRow<Value extends string>({
         {!isLargeText && <Icon glyph={glyph} />}
         <Text>{controlProps.label}</Text>
       </View>
-      <SegmentedControl {...controlProps} />
+      <SegmentedControl isInline {...controlProps} />
     </View>
   );
 }

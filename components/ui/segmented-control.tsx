@@ -14,6 +14,8 @@ type Props<Value> = {
   options: Option<Value>[];
   value: Value;
   onChange(value: Value): void;
+  /** Sizes the control to its labels. On a phone, options that can grow take their parent's width. */
+  isInline?: boolean;
 };
 
 export function SegmentedControl<Value extends string>({
@@ -21,6 +23,7 @@ export function SegmentedControl<Value extends string>({
   options,
   value,
   onChange,
+  isInline = false,
 }: Props<Value>): ReactElement {
   const isWrapped = useIsLargeText();
   return (
@@ -42,9 +45,10 @@ export function SegmentedControl<Value extends string>({
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
             className={mergeClassNames(
-              "min-h-11 min-w-11 shrink grow p-[3px] active:opacity-70",
+              "min-h-11 min-w-11 shrink p-[3px] active:opacity-70",
+              !isInline && "grow",
               option.glyph && "min-w-[22%]",
-              isWrapped && "min-w-[50%]",
+              isWrapped && "min-w-[50%] grow",
             )}
           >
             <View
