@@ -19,7 +19,7 @@ type FakeAdProvider = AdProvider & {
 
 /** `controls.adMode` is read on each request, so it can change while the app runs. */
 export function createFakeAdProvider(controls: FakeAdControls): FakeAdProvider {
-  const interstitialStore = createStore<InterstitialState>(() => ({ dismiss: null }));
+  const interstitialStore = createStore<InterstitialState>(() => ({ dismissAd: null }));
   let consent: AdConsent = "unknown";
   let trackedRequestCount = 0;
 
@@ -39,8 +39,8 @@ export function createFakeAdProvider(controls: FakeAdControls): FakeAdProvider {
     loadInterstitial: requestAd,
     async showInterstitial() {
       if (controls.adMode !== "ok") return false;
-      await new Promise<void>((dismiss) => interstitialStore.setState({ dismiss }));
-      interstitialStore.setState({ dismiss: null });
+      await new Promise<void>((dismissAd) => interstitialStore.setState({ dismissAd }));
+      interstitialStore.setState({ dismissAd: null });
       return true;
     },
     setConsent(nextConsent) {

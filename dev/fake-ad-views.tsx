@@ -4,8 +4,8 @@ import { useStore, type StoreApi } from "zustand";
 
 import { FONT_FAMILIES } from "@/src/theme/tokens";
 
-/** `dismiss` is set while the interstitial is on screen. */
-export type InterstitialState = { dismiss: (() => void) | null };
+/** `dismissAd` is set while the interstitial is on screen. */
+export type InterstitialState = { dismissAd: (() => void) | null };
 
 export function FakeBanner(): ReactElement {
   return (
@@ -22,12 +22,12 @@ export function FakeInterstitial({
 }: {
   store: StoreApi<InterstitialState>;
 }): ReactElement | null {
-  const { dismiss } = useStore(store);
-  if (!dismiss) return null;
+  const { dismissAd } = useStore(store);
+  if (!dismissAd) return null;
   return (
     <View style={styles.interstitial}>
       <Text style={styles.text}>Full-screen ad placeholder (development only)</Text>
-      <Pressable role="button" style={styles.closeButton} onPress={() => dismiss()}>
+      <Pressable role="button" style={styles.closeButton} onPress={() => dismissAd()}>
         <Text style={styles.text}>Close ad</Text>
       </Pressable>
     </View>

@@ -14,7 +14,7 @@ const DATE_STYLES = {
   dayWithYear: { day: "numeric", month: "short", year: "numeric" },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
-export type DateStyle = keyof typeof DATE_STYLES;
+type DateStyle = keyof typeof DATE_STYLES;
 
 export function formatLocalDate(localDate: string, language: Language, style: DateStyle): string {
   const options = { ...DATE_STYLES[style], timeZone: "UTC" };

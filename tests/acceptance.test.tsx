@@ -25,7 +25,7 @@ async function collectTexts(durationS: number, listTexts: () => string[]) {
   return [...texts];
 }
 
-function listVisible(candidates: string[]) {
+function listVisibleTexts(candidates: string[]) {
   return candidates.filter((text) => screen.queryByText(text));
 }
 
@@ -216,7 +216,7 @@ test("12. in German, the phase words and alert labels are German", async () => {
   ];
 
   await startDive();
-  const texts = await collectTexts(245, () => listVisible(expectedTexts));
+  const texts = await collectTexts(245, () => listVisibleTexts(expectedTexts));
 
   expect(texts).toEqual(expectedTexts);
 });

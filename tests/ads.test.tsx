@@ -16,7 +16,7 @@ const BANNER = "Ad placeholder (development only)";
 const INTERSTITIAL = /Full-screen ad placeholder/;
 
 /** Launches with two dives counted, and waits for the interstitial to preload. */
-async function launchWithAds(options = {}) {
+async function launchAppWithAds(options = {}) {
   const app = await launchApp({
     adMode: "ok",
     config: SHORT_JUMP,
@@ -36,7 +36,7 @@ async function completeDive() {
 
 describe("a banner", () => {
   test("is requested for each tab only when that tab is focused", async () => {
-    const { adCalls } = await launchWithAds();
+    const { adCalls } = await launchAppWithAds();
 
     await openTab("Log");
     await openTab("Settings");
@@ -50,7 +50,7 @@ describe("a banner", () => {
   });
 
   test("is unmounted during a dive", async () => {
-    await launchWithAds();
+    await launchAppWithAds();
 
     await startDive();
 
@@ -72,7 +72,7 @@ describe("no call reaches the provider", () => {
   });
 
   test("when a dive starts during the connectivity check", async () => {
-    const { adCalls, services } = await launchWithAds();
+    const { adCalls, services } = await launchAppWithAds();
     await openTab("Log");
     services.isOnline = () => new Promise((resolve) => setTimeout(() => resolve(true), 1000));
     await openTab("Setup");
@@ -85,13 +85,13 @@ describe("no call reaches the provider", () => {
   });
 
   test("on the first-launch disclaimer", async () => {
-    const { adCalls } = await launchWithAds({ isFreshInstall: true });
+    const { adCalls } = await launchAppWithAds({ isFreshInstall: true });
 
     expect(adCalls).toEqual([]);
   });
 
   test("on the reopened disclaimer", async () => {
-    const { adCalls } = await launchWithAds();
+    const { adCalls } = await launchAppWithAds();
     await openTab("Settings");
     const callCount = adCalls.length;
 
@@ -104,7 +104,7 @@ describe("no call reaches the provider", () => {
 
 describe("the interstitial", () => {
   test("shows after Done on the third dive, and resets the counters when it closes", async () => {
-    const app = await launchWithAds();
+    const app = await launchAppWithAds();
 
     await completeDive();
     await pressControl("Close ad");
@@ -117,7 +117,7 @@ describe("the interstitial", () => {
   });
 
   test("does not show after the second dive", async () => {
-    await launchWithAds({ settings: { divesSinceInterstitial: 1 } });
+    await launchAppWithAds({ settings: { divesSinceInterstitial: 1 } });
 
     await completeDive();
 
@@ -125,7 +125,7 @@ describe("the interstitial", () => {
   });
 
   test("does not show after Stop", async () => {
-    await launchWithAds({ settings: { divesSinceInterstitial: 5 } });
+    await launchAppWithAds({ settings: { divesSinceInterstitial: 5 } });
     await startDive();
 
     await pressControl("Stop");
@@ -135,7 +135,7 @@ describe("the interstitial", () => {
   });
 
   test("counts a dive that ends with Again, but not an aborted one", async () => {
-    const app = await launchWithAds({ settings: {} });
+    const app = await launchAppWithAds({ settings: {} });
     await startDive();
     await flyToSummary();
 
@@ -146,7 +146,7 @@ describe("the interstitial", () => {
   });
 
   test("keeps the counters when the provider shows nothing", async () => {
-    const app = await launchWithAds();
+    const app = await launchAppWithAds();
     app.controls.adMode = "refuses";
 
     await completeDive();
@@ -159,7 +159,7 @@ describe("the interstitial", () => {
   });
 
   test("is skipped when the device went offline after it loaded", async () => {
-    const { controls } = await launchWithAds();
+    const { controls } = await launchAppWithAds();
     controls.isOnline = false;
 
     await completeDive();
@@ -171,7 +171,7 @@ describe("the interstitial", () => {
 test.each(["slow", "unreachable", "refuses"])(
   "a provider in %s mode shows nothing and blocks nothing",
   async (adMode) => {
-    const { adCalls } = await launchWithAds({ adMode });
+    const { adCalls } = await launchAppWithAds({ adMode });
     await advanceTime(6);
     expect(screen.queryByText(BANNER)).toBeNull();
 
@@ -185,13 +185,13 @@ test.each(["slow", "unreachable", "refuses"])(
 
 describe("consent", () => {
   test("reaches the provider before any request", async () => {
-    const { adCalls } = await launchWithAds({ settings: { adConsent: "denied" } });
+    const { adCalls } = await launchAppWithAds({ settings: { adConsent: "denied" } });
 
     expect(adCalls[0]).toBe("setConsent denied");
   });
 
   test("that is unknown shows as off and allows no tracking", async () => {
-    const { fakeAdProvider } = await launchWithAds();
+    const { fakeAdProvider } = await launchAppWithAds();
 
     await openTab("Settings");
 
@@ -200,7 +200,7 @@ describe("consent", () => {
   });
 
   test("applies to the next request once it is granted", async () => {
-    const { fakeAdProvider } = await launchWithAds();
+    const { fakeAdProvider } = await launchAppWithAds();
     await openTab("Settings");
 
     await pressControl("Allow ad tracking", "switch");

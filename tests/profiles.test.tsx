@@ -9,7 +9,7 @@ import {
   getSlider,
   openTab,
   pressControl,
-  pressTwice,
+  doublePressButton,
   saveProfileAs,
 } from "./support/user-actions";
 
@@ -84,7 +84,7 @@ describe("saving", () => {
     await pressControl("Save as profile");
     fireEvent.changeText(screen.getByLabelText("Profile name"), "Sunday");
 
-    await pressTwice("Save");
+    await doublePressButton("Save");
 
     expect(await app.readStoredProfiles()).toHaveLength(1);
   });

@@ -14,14 +14,14 @@ const JUMP = {
 /** Few frames keep 200 dives fast. The gap is below the 1 s at which the clock discards it. */
 const FRAME_INTERVAL_MS = 900;
 
-async function pressAndWait(label: string, durationMs: number) {
+async function pressTextAndWait(label: string, durationMs: number) {
   await act(async () => fireEvent.press(screen.getByText(label)));
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
 async function flyDive(startLabel: string) {
-  await pressAndWait(startLabel, 10_000);
-  await pressAndWait("Fast-forward ×10", 15_000);
+  await pressTextAndWait(startLabel, 10_000);
+  await pressTextAndWait("Fast-forward ×10", 15_000);
   await act(() => jest.advanceTimersByTimeAsync(3000));
   return {
     timerCount: jest.getTimerCount(),

@@ -12,8 +12,8 @@ import {
   moveTouch,
   openTab,
   pressControl,
-  touchDown,
-  touchUp,
+  beginTouch,
+  endTouch,
 } from "./support/user-actions";
 
 async function readConfig(app) {
@@ -74,9 +74,9 @@ describe("a slider", () => {
     const app = await launchApp();
     fireEvent(getSlider("Descent rate"), "layout", { nativeEvent: { layout: { width: 244 } } });
 
-    await touchDown("canopyRateFps", { x: 200 });
+    await beginTouch("canopyRateFps", { x: 200 });
     await moveTouch("canopyRateFps", { x: 134 });
-    await touchUp("canopyRateFps");
+    await endTouch("canopyRateFps");
     await advanceTime(0.5);
 
     expect(await readConfig(app)).toEqual({ ...DEFAULT_CONFIG, canopyRateFps: 20 });

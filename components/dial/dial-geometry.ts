@@ -13,7 +13,7 @@ export const NEEDLE_PATH = "M-0.5 -69 L0.5 -69 L3.2 -6 L3.6 18 L-3.6 18 L-3.2 -6
 type TickStyle = { interval: number; length: number; width: number };
 
 /** Every value is in the scale's unit. */
-export type DialScale = {
+type DialScale = {
   revolution: number;
   /** Largest interval first. */
   tickStyles: TickStyle[];

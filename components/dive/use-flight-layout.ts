@@ -7,7 +7,7 @@ const HORIZONTAL_MARGIN = 32;
 const MAX_DIAL_SIZE = 440;
 /** Two alert labels above the fast-forward button. */
 const MIN_STATUS_HEIGHT = 132;
-const MIN_ROOMY_HEIGHT = 700;
+const MIN_TALL_HEIGHT = 700;
 
 type FlightLayout = {
   phaseHeight: number;
@@ -21,9 +21,9 @@ export function useFlightLayout(): FlightLayout {
   const { width, height } = useWindowDimensions();
   const { top, bottom } = useScreenInsets();
   const availableHeight = height - top - bottom;
-  const isRoomy = availableHeight >= MIN_ROOMY_HEIGHT;
-  const phaseHeight = isRoomy ? 88 : 56;
-  const panelHeight = isRoomy ? 116 : 80;
+  const isTall = availableHeight >= MIN_TALL_HEIGHT;
+  const phaseHeight = isTall ? 88 : 56;
+  const panelHeight = isTall ? 116 : 80;
   const remainingHeight =
     availableHeight - TOOLBAR_HEIGHT - phaseHeight - panelHeight - MIN_STATUS_HEIGHT;
   const dialSize = Math.floor(Math.min(width - HORIZONTAL_MARGIN, remainingHeight, MAX_DIAL_SIZE));

@@ -37,7 +37,7 @@ export function ExitRuler(): ReactElement {
     if (setValue(nextValue)) alertPlayer.playHaptic("playTick");
   }
 
-  const { position, dragTo, settleAt, stepValue, accessibilityProps } = useGridControl({
+  const { position, dragToValue, settleAtValue, stepValue, accessibilityProps } = useGridControl({
     label: t("setup.exitAltitude"),
     value,
     valueText: formatAltitudeWithUnit(storedValue),
@@ -51,13 +51,13 @@ export function ExitRuler(): ReactElement {
     .activeOffsetY([-3, 3])
     .onChange(({ changeY }) => {
       "worklet";
-      dragTo(position.get() + changeY * valuePerPoint);
+      dragToValue(position.get() + changeY * valuePerPoint);
     })
     .onEnd(({ velocityY }) => {
       "worklet";
-      if (Math.abs(velocityY) < MIN_FLING_VELOCITY) settleAt(position.get(), SNAP_DURATION_MS);
+      if (Math.abs(velocityY) < MIN_FLING_VELOCITY) settleAtValue(position.get(), SNAP_DURATION_MS);
       else
-        settleAt(
+        settleAtValue(
           position.get() + velocityY * FLING_PROJECTION_S * valuePerPoint,
           FLING_DURATION_MS,
         );

@@ -28,7 +28,7 @@ export function Slider({ color, gestureId, ...controlProps }: Props): ReactEleme
   const { t } = useTranslation();
   const colors = useColors();
   const { label, value, grid } = controlProps;
-  const { position, dragTo, settleAt, stepValue, accessibilityProps } =
+  const { position, dragToValue, settleAtValue, stepValue, accessibilityProps } =
     useGridControl(controlProps);
   const travel = useSharedValue(0);
   const grabOffset = useSharedValue(0);
@@ -55,11 +55,11 @@ export function Slider({ color, gestureId, ...controlProps }: Props): ReactEleme
     })
     .onUpdate(({ x }) => {
       "worklet";
-      dragTo(getValueAt(x));
+      dragToValue(getValueAt(x));
     })
     .onEnd(() => {
       "worklet";
-      settleAt(position.get(), SETTLE_DURATION_MS);
+      settleAtValue(position.get(), SETTLE_DURATION_MS);
     });
 
   const tap = Gesture.Tap()
@@ -67,7 +67,7 @@ export function Slider({ color, gestureId, ...controlProps }: Props): ReactEleme
     .onStart(({ x }) => {
       "worklet";
       const isOnThumb = Math.abs(x - thumbLeft.get() - THUMB_SIZE / 2) <= GRAB_RADIUS;
-      if (!isOnThumb) settleAt(getValueAt(x), SETTLE_DURATION_MS);
+      if (!isOnThumb) settleAtValue(getValueAt(x), SETTLE_DURATION_MS);
     });
 
   const fillStyle = useAnimatedStyle(() => {

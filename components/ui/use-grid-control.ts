@@ -24,9 +24,9 @@ type GridControl = {
   /** The continuous value at which the control is drawn. */
   position: SharedValue<number>;
   /** Worklet. Follows the finger and reports each grid value that it passes. */
-  dragTo(value: number): void;
+  dragToValue(value: number): void;
   /** Worklet. Ends a drag by animating to the grid value nearest to `value`. */
-  settleAt(value: number, durationMs: number): void;
+  settleAtValue(value: number, durationMs: number): void;
   stepValue(direction: 1 | -1): void;
   accessibilityProps: ViewProps;
 };
@@ -61,13 +61,13 @@ export function useGridControl({
     },
   );
 
-  const dragTo = (dragValue: number): void => {
+  const dragToValue = (dragValue: number): void => {
     "worklet";
     isDragging.set(true);
     position.set(clampToGrid(dragValue, grid));
   };
 
-  const settleAt = (releaseValue: number, durationMs: number): void => {
+  const settleAtValue = (releaseValue: number, durationMs: number): void => {
     "worklet";
     const gridValue = snapToGrid(releaseValue, grid);
     const timing = { duration: durationMs, easing: Easing.out(Easing.cubic) };
@@ -97,5 +97,5 @@ export function useGridControl({
       stepValue(nativeEvent.actionName === "increment" ? 1 : -1),
   };
 
-  return { position, dragTo, settleAt, stepValue, accessibilityProps };
+  return { position, dragToValue, settleAtValue, stepValue, accessibilityProps };
 }

@@ -2,10 +2,10 @@ import { expect, test } from "@playwright/test";
 
 import { createI18n } from "@/src/i18n/i18n";
 
-import { DIVE_TOURS } from "./dive-tours";
+import { DIVE_SCENARIOS } from "./dive-scenarios";
 import { emulateFontScale } from "./font-scale";
 import { findLayoutFaults } from "./layout-faults";
-import { TAB_TOURS } from "./tab-tours";
+import { TAB_SCENARIOS } from "./tab-scenarios";
 import { freezeClock, openPreview } from "../support/preview";
 
 const OUTPUT_DIRECTORY = "screenshots";
@@ -38,7 +38,7 @@ for (const { language, theme, device, fontScale } of VARIANTS) {
       colorScheme: theme === "night" ? "dark" : "light",
     });
 
-    for (const { name, controls, visitStates } of [...TAB_TOURS, ...DIVE_TOURS]) {
+    for (const { name, controls, visitStates } of [...TAB_SCENARIOS, ...DIVE_SCENARIOS]) {
       test(name, async ({ page }) => {
         const { t } = createI18n(language);
         const session = await page.context().newCDPSession(page);
@@ -49,7 +49,7 @@ for (const { language, theme, device, fontScale } of VARIANTS) {
           settings: { ...controls.seed.settings, language },
         };
         await openPreview(page, { ...controls, seed });
-        const isClockFrozen = DIVE_TOURS.some((tour) => tour.name === name);
+        const isClockFrozen = DIVE_SCENARIOS.some((scenario) => scenario.name === name);
         if (isClockFrozen) await freezeClock(page);
 
         await visitStates({

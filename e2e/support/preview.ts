@@ -6,7 +6,7 @@ import { NOW } from "@/tests/support/records";
 const WRITE_SETTLE_MS = 1000;
 
 export type Controls = Partial<typeof globalThis.devControls>;
-export type Point = { x: number; y: number };
+type Point = { x: number; y: number };
 
 /** Sets the stand-ins' controls for every load of `page`. Ads are off unless requested. */
 export function setInitialControls(page: Page, controls: Controls) {

@@ -19,7 +19,7 @@ export async function pressControl(name: string | RegExp, role = "button") {
   await act(async () => fireEvent.press(screen.getAllByRole(role, { name }).at(-1)!));
 }
 
-export async function pressTwice(name: string) {
+export async function doublePressButton(name: string) {
   const button = screen.getByRole("button", { name });
   await act(async () => {
     fireEvent.press(button);
@@ -63,7 +63,7 @@ function emitGestureEvent(gestureId: string, event: { state: number; oldState?: 
   return act(async () => DeviceEventEmitter.emit(eventName, { handlerTag, ...event }));
 }
 
-export async function touchDown(gestureId: string, event = {}) {
+export async function beginTouch(gestureId: string, event = {}) {
   await emitGestureEvent(gestureId, { ...event, oldState: State.UNDETERMINED, state: State.BEGAN });
   await emitGestureEvent(gestureId, { ...event, oldState: State.BEGAN, state: State.ACTIVE });
 }
@@ -73,20 +73,20 @@ export async function moveTouch(gestureId: string, event: object) {
   await advanceTime(0.05);
 }
 
-export function touchUp(gestureId: string, event = {}) {
+export function endTouch(gestureId: string, event = {}) {
   return emitGestureEvent(gestureId, { ...event, oldState: State.ACTIVE, state: State.END });
 }
 
 export async function tapGesture(gestureId: string) {
-  await touchDown(gestureId);
-  await touchUp(gestureId);
+  await beginTouch(gestureId);
+  await endTouch(gestureId);
 }
 
 /** Drags the tape down by `stepCount` grid steps, which raises the exit altitude. */
 export async function dragRuler(stepCount: number, velocityY = 0) {
-  await touchDown("exit-ruler", { translationX: 0, translationY: 0 });
+  await beginTouch("exit-ruler", { translationX: 0, translationY: 0 });
   await moveTouch("exit-ruler", { translationX: 0, translationY: stepCount * STEP_HEIGHT });
-  await touchUp("exit-ruler", { velocityY });
+  await endTouch("exit-ruler", { velocityY });
   await advanceTime(1);
 }
 

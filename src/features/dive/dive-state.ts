@@ -9,7 +9,7 @@ import {
   type TapKind,
 } from "@/src/types/jump";
 
-export type PauseReason = "user" | "interruption";
+type PauseReason = "user" | "interruption";
 
 /** The dive's state machine. Time and altitude are shared values; see useDiveClock. */
 export type DiveSnapshot = {

@@ -2,8 +2,8 @@ import { createStore, type StoreApi } from "zustand";
 
 import type { Translation } from "@/src/i18n/translation";
 
-export type NoticeKey = keyof Translation["notices"];
-export type NoticeSeverity = "success" | "warning" | "error";
+type NoticeKey = keyof Translation["notices"];
+type NoticeSeverity = "success" | "warning" | "error";
 type Notice = { key: NoticeKey; severity: NoticeSeverity };
 
 /** Holds the notice that the toast shows, so that stores report outcomes without importing a view. */

@@ -4,7 +4,7 @@ export const MAX_NAME_LENGTH = 30;
 const BLANK_PATTERN = /^[\s\u200B-\u200D\u2060]*$/;
 const COMBINING_ACCENT_PATTERN = /[\u0300-\u036F]/g;
 
-export function normalizeName(input: string): string {
+function normalizeName(input: string): string {
   return input.normalize("NFC").trim();
 }
 

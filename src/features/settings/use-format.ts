@@ -9,7 +9,7 @@ import type { Unit } from "@/src/types/jump";
 import type { Language } from "@/src/types/settings";
 
 /** Formatters bound to the user's unit and language. */
-export type Format = {
+type Format = {
   unit: Unit;
   language: Language;
   unitSymbol: string;

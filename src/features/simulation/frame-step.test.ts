@@ -27,7 +27,7 @@ function simulateDive(config, framePattern) {
   return { trajectory, steps };
 }
 
-function stepOnce(overrides, previousTimeS, gapMs) {
+function stepSingleFrame(overrides, previousTimeS, gapMs) {
   const config = createConfig(overrides);
   return stepFrame(createTrajectory(config), listAlerts(config), {
     previousTimeS,
@@ -79,7 +79,7 @@ test("an alert fires on the tick of its crossing, never before it", () => {
 });
 
 test("several alerts in one tick fire in descending order", () => {
-  const { crossedAlerts } = stepOnce(
+  const { crossedAlerts } = stepSingleFrame(
     { breakoffFt: 5494, pullFt: 5498, hardDeckFt: 5496 },
     50.3,
     51,
@@ -89,7 +89,7 @@ test("several alerts in one tick fire in descending order", () => {
 });
 
 test("alerts at one altitude fire as breakoff, pull, hard deck, canopy check", () => {
-  const { crossedAlerts } = stepOnce(
+  const { crossedAlerts } = stepSingleFrame(
     { breakoffFt: 1000, pullFt: 1000, hardDeckFt: 1000 },
     176,
     500,
@@ -104,9 +104,9 @@ test("alerts at one altitude fire as breakoff, pull, hard deck, canopy check", (
 });
 
 test("a late frame fires the alerts of every tick that it missed", () => {
-  expect(stepOnce({ pullFt: 5400 }, 50, 1000).crossedAlerts).toHaveLength(2);
+  expect(stepSingleFrame({ pullFt: 5400 }, 50, 1000).crossedAlerts).toHaveLength(2);
 });
 
 test("a gap longer than 1 s adds no dive time", () => {
-  expect(stepOnce({}, 20, 1001).timeS).toBe(20);
+  expect(stepSingleFrame({}, 20, 1001).timeS).toBe(20);
 });

@@ -1,7 +1,7 @@
 import type { Page } from "@playwright/test";
 
 import { DRILLS, GUIDED_DIVES, PROFILES } from "./sample-data";
-import type { Tour } from "./tour";
+import type { Scenario } from "./scenario";
 import { createTouchScreen, getCenter, setControls } from "../support/preview";
 
 /** The preview has no keyboard, so the viewport shrinks by this height instead. */
@@ -15,7 +15,7 @@ function scrollToText(page: Page, text: string) {
     .evaluate((element) => element.scrollIntoView({ block: "start" }));
 }
 
-export const TAB_TOURS: Tour[] = [
+export const TAB_SCENARIOS: Scenario[] = [
   {
     name: "first-launch",
     controls: { seed: { settings: { disclaimerAcceptedAt: null } } },

@@ -1,9 +1,9 @@
 import { SHORT_JUMP } from "@/tests/support/records";
 
-import type { Tour } from "./tour";
+import type { Scenario } from "./scenario";
 import { createTouchScreen, getButton, getCenter, setControls } from "../support/preview";
 
-export const DIVE_TOURS: Tour[] = [
+export const DIVE_SCENARIOS: Scenario[] = [
   {
     name: "guided",
     controls: { seed: {} },

@@ -1,7 +1,8 @@
 import { screen } from "@testing-library/react-native";
 
 import { launchApp } from "./support/launch-app";
-import { createDive, createProfile, SHORT_JUMP, subtractHours } from "./support/records";
+import { launchDrill } from "./support/launch-dive";
+import { createProfile } from "./support/records";
 import {
   advanceTime,
   flyToSummary,
@@ -9,16 +10,9 @@ import {
   pressControl,
   startDive,
   tapGesture,
-  touchDown,
-  touchUp,
+  beginTouch,
+  endTouch,
 } from "./support/user-actions";
-
-async function launchDrill(durationS, config = {}) {
-  const app = await launchApp({ config: { ...SHORT_JUMP, practiceMode: "dialOnly", ...config } });
-  await startDive();
-  await advanceTime(durationS);
-  return app;
-}
 
 async function stopAndReadDive(app) {
   await pressControl("Stop");
@@ -88,7 +82,7 @@ describe("Eyes only", () => {
   test("confirms a tap on the button and with a vibration", async () => {
     const { services } = await launchDrill(12);
 
-    await touchDown("tap-breakoff");
+    await beginTouch("tap-breakoff");
 
     expect(screen.getByRole("button", { name: "Break off" })).toBeDisabled();
     expect(services.haptics.playImpact).toHaveBeenCalledTimes(1);
@@ -97,9 +91,9 @@ describe("Eyes only", () => {
   test("times a tap at touch-down", async () => {
     const app = await launchDrill(5);
 
-    await touchDown("tap-pull");
+    await beginTouch("tap-pull");
     await advanceTime(2);
-    await touchUp("tap-pull");
+    await endTouch("tap-pull");
 
     expect((await stopAndReadDive(app)).taps).toMatchObject([{ atS: expect.closeTo(5, 0) }]);
   });
@@ -198,10 +192,10 @@ describe("Glance", () => {
     await launchGlance(2);
     expect(getCover()).toBeVisible();
 
-    await touchDown("reveal");
+    await beginTouch("reveal");
     expect(getCover()).not.toBeVisible();
 
-    await touchUp("reveal");
+    await endTouch("reveal");
     expect(getCover()).toBeVisible();
   });
 
@@ -213,7 +207,7 @@ describe("Glance", () => {
 
   test("takes a tap while the dial is held", async () => {
     const app = await launchGlance(5);
-    await touchDown("reveal");
+    await beginTouch("reveal");
 
     await tapGesture("tap-breakoff");
 
@@ -232,7 +226,7 @@ describe("Glance", () => {
 
   test("ends a held glance at a pause, whose time is no gap", async () => {
     const app = await launchGlance(2);
-    await touchDown("reveal");
+    await beginTouch("reveal");
     await advanceTime(1);
 
     await tapGesture("pause");
@@ -254,60 +248,5 @@ describe("Glance", () => {
     await flyToSummary();
 
     expect(screen.getByText("15.0 s")).toBeOnTheScreen();
-  });
-});
-
-describe("the log", () => {
-  function createDrill(hourCount, tapErrorsS) {
-    return createDive({
-      startedAt: subtractHours(hourCount),
-      config: { practiceMode: "dialOnly" },
-      tapErrorsS,
-    });
-  }
-
-  test("marks the taps on the altitude chart", async () => {
-    await launchApp({ dives: [createDrill(1, { pull: 1 })] });
-
-    await openFirstEntry();
-
-    expect(screen.getAllByTestId(/chart-tap/)).toHaveLength(1);
-  });
-
-  test("gives the debrief in metres", async () => {
-    await launchApp({ settings: { unit: "m" }, dives: [createDrill(1, { breakoff: -1 })] });
-
-    await openFirstEntry();
-
-    expect(screen.getByText("54 m high · 1.0 s early")).toBeOnTheScreen();
-  });
-
-  test("has no trend for a single drill", async () => {
-    await launchApp({ dives: [createDrill(1, { pull: 1 })] });
-
-    await openTab("Log");
-
-    expect(screen.queryByText("Timing accuracy")).toBeNull();
-  });
-
-  test("charts the mean error of each drill and marks a miss", async () => {
-    await launchApp({
-      dives: [createDrill(2, { breakoff: -1, pull: 2 }), createDrill(1, { pull: 0.5 })],
-    });
-
-    await openTab("Log");
-
-    expect(screen.getByLabelText(/first: 1.5 s; 0.5 s \(With a missed tap\)$/)).toBeOnTheScreen();
-  });
-
-  test("charts only the last 20 drills", async () => {
-    const dives = Array.from({ length: 21 }, (_, index) =>
-      createDrill(index, { breakoff: index / 10, pull: index / 10 }),
-    );
-    await launchApp({ dives });
-
-    await openTab("Log");
-
-    expect(screen.getByLabelText(/first: 1.9 s; 1.8 s;/)).toBeOnTheScreen();
   });
 });

@@ -3,7 +3,7 @@ import type { ParseKeys, TFunction } from "i18next";
 
 import type { Controls } from "../support/preview";
 
-export type TourContext = {
+export type ScenarioContext = {
   page: Page;
   t: TFunction;
   /** Taps the topmost control whose name is the translation of `key`. */
@@ -13,8 +13,8 @@ export type TourContext = {
 };
 
 /** One launch of the app that passes through several states. */
-export type Tour = {
+export type Scenario = {
   name: string;
   controls: Controls;
-  visitStates(context: TourContext): Promise<void>;
+  visitStates(context: ScenarioContext): Promise<void>;
 };
