@@ -43,7 +43,7 @@ export function LogScreen({ navigation }: TabScreenProps<"Log">): ReactElement {
         testID="log-list"
         data={visibleOverview ? dives : []}
         contentContainerStyle={{ flexGrow: 1, paddingHorizontal: 16 }}
-        initialNumToRender={4}
+        initialNumToRender={6}
         onEndReached={loadNextPage}
         ListEmptyComponent={renderPlaceholder()}
         ListHeaderComponent={
