@@ -28,7 +28,7 @@ export function ExitCard(): ReactElement {
         <Text variant="caption" color="muted-foreground" maxFontSizeMultiplier={1.3}>
           {t("setup.exitAltitude")}
         </Text>
-        <NumericText fontSize={isWide ? 50 : 43} unitSymbol={unitSymbol} maxFontSizeMultiplier={1}>
+        <NumericText fontSize={isWide ? 48 : 41} unitSymbol={unitSymbol} maxFontSizeMultiplier={1}>
           {formatAltitude(exitAltFt)}
         </NumericText>
         <Text variant="caption" color="muted-foreground" maxFontSizeMultiplier={1.3}>
