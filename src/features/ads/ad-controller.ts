@@ -10,7 +10,7 @@ import { isInterstitialDue } from "./interstitial-policy";
 const LOAD_TIMEOUT_MS = 2000;
 
 /**
- * The only caller of the AdProvider. No method throws or rejects. `signal` is aborted when the
+ * The only caller of the AdProvider. No returned promise rejects. `signal` is aborted when the
  * calling screen loses focus, after which no call reaches the provider.
  */
 export type AdController = {
