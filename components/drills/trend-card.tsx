@@ -2,9 +2,9 @@ import Target from "lucide-react-native/icons/target";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { Circle, Polyline } from "react-native-svg";
+import { Polyline } from "react-native-svg";
 
-import { ChartFrame, ChartLegend, DiamondMarker } from "@/components/report/chart";
+import { ChartFrame, ChartLegend, DiamondMarker, DotMarker } from "@/components/report/chart";
 import { createAxis, createPlot } from "@/components/report/chart-scale";
 import { Card } from "@/components/ui/card";
 import { CardHeader } from "@/components/ui/card-header";
@@ -65,15 +65,7 @@ export function TrendCard({ points }: { points: TrendPoint[] }): ReactElement | 
           return hasMiss ? (
             <DiamondMarker key={diveId} x={x} y={y} color="warning" />
           ) : (
-            <Circle
-              key={diveId}
-              cx={x}
-              cy={y}
-              r={4}
-              fill={colors.primary}
-              stroke={colors.card}
-              strokeWidth={1.5}
-            />
+            <DotMarker key={diveId} x={x} y={y} radius={4} color="primary" />
           );
         })}
       </ChartFrame>

@@ -39,7 +39,7 @@ export function ProfileChips({ actions, isInFooter = false }: Props): ReactEleme
       showsHorizontalScrollIndicator={false}
       contentContainerClassName={isInFooter ? "gap-1.5 px-4" : "gap-1.5"}
     >
-      {/* The label gives way, so that the most recent profile is on screen in every language. */}
+      {/* With the label hidden, the most recent profile's chip is on screen in every language. */}
       <Chip
         label={t("profiles.title")}
         glyph={List}

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Circle, G, Line, Polygon, Polyline } from "react-native-svg";
+import { G, Line, Polygon, Polyline } from "react-native-svg";
 
 import { formatNumber } from "@/lib/format-number";
 import { convertFromFeet } from "@/lib/units";
@@ -11,7 +11,7 @@ import { ALERT_COLORS, PHASE_COLORS } from "@/src/theme/tokens";
 import type { DiveLog } from "@/src/types/dive-log";
 import { FLIGHT_PHASES } from "@/src/types/jump";
 
-import { ChartFrame, DiamondMarker } from "./chart";
+import { ChartFrame, DiamondMarker, DotMarker } from "./chart";
 import { createAxis, createPlot } from "./chart-scale";
 
 const CHART_HEIGHT = 190;
@@ -103,14 +103,12 @@ export function AltitudeChart({ dive }: { dive: DiveLog }): ReactElement {
         );
       })}
       {dive.alertsFired.map(({ kind, atS }) => (
-        <Circle
+        <DotMarker
           key={kind}
-          cx={plot.getX(atS)}
-          cy={getY(atS)}
-          r={4.5}
-          fill={colors[ALERT_COLORS[kind]]}
-          stroke={colors.card}
-          strokeWidth={1.5}
+          x={plot.getX(atS)}
+          y={getY(atS)}
+          radius={4.5}
+          color={ALERT_COLORS[kind]}
         />
       ))}
     </ChartFrame>

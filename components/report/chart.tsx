@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
-import Svg, { G, Line, Path, Text as SvgText } from "react-native-svg";
+import Svg, { Circle, G, Line, Path, Text as SvgText } from "react-native-svg";
 
 import { Text } from "@/components/ui/text";
 import { useColors } from "@/src/theme/theme-context";
@@ -63,15 +63,16 @@ export function ChartFrame({ label, plot, xLabels, yLabels, children }: FramePro
   );
 }
 
-export function DiamondMarker({
-  x,
-  y,
-  color,
-}: {
-  x: number;
-  y: number;
-  color: ColorToken;
-}): ReactElement {
+type MarkerProps = { x: number; y: number; color: ColorToken };
+
+export function DotMarker({ x, y, color, radius }: MarkerProps & { radius: number }): ReactElement {
+  const colors = useColors();
+  return (
+    <Circle cx={x} cy={y} r={radius} fill={colors[color]} stroke={colors.card} strokeWidth={1.5} />
+  );
+}
+
+export function DiamondMarker({ x, y, color }: MarkerProps): ReactElement {
   const colors = useColors();
   return (
     <Path

@@ -1,8 +1,10 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
+import type { Severity } from "@/src/types/severity";
+
 import { Icon } from "./icon";
-import { SEVERITY_STYLES, type Severity } from "./severity";
+import { SEVERITY_STYLES } from "./severity";
 import { Text } from "./text";
 import { useAnnouncement } from "./use-announcement";
 

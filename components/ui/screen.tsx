@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets, type EdgeInsets } from "react-native-safe-area-context";
 
-/** Returns the safe area's insets, widened to the screen margins where the device has none. */
+/** Returns the safe area's insets plus the screen's vertical margins. */
 export function useScreenInsets(): Pick<EdgeInsets, "top" | "bottom"> {
   const { top, bottom } = useSafeAreaInsets();
   return { top: top + 8, bottom: Math.max(bottom, 4) + 8 };

@@ -7,5 +7,3 @@ export const SEVERITY_STYLES = {
   warning: { glyph: TriangleAlert, color: "warning" },
   error: { glyph: CircleAlert, color: "destructive" },
 } as const;
-
-export type Severity = keyof typeof SEVERITY_STYLES;

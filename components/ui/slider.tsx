@@ -38,6 +38,11 @@ export function Slider({ color, gestureId, ...controlProps }: Props): ReactEleme
     return interpolate(position.get(), [grid.min, grid.max], [0, travel.get()], "clamp");
   });
 
+  const getOffsetFromThumb = (touchX: number): number => {
+    "worklet";
+    return touchX - thumbLeft.get() - THUMB_SIZE / 2;
+  };
+
   const getValueAt = (touchX: number): number => {
     "worklet";
     const left = touchX - grabOffset.get() - THUMB_SIZE / 2;
@@ -50,7 +55,7 @@ export function Slider({ color, gestureId, ...controlProps }: Props): ReactEleme
     .failOffsetY([-10, 10])
     .onBegin(({ x }) => {
       "worklet";
-      const offset = x - thumbLeft.get() - THUMB_SIZE / 2;
+      const offset = getOffsetFromThumb(x);
       grabOffset.set(Math.abs(offset) <= GRAB_RADIUS ? offset : 0);
     })
     .onUpdate(({ x }) => {
@@ -66,7 +71,7 @@ export function Slider({ color, gestureId, ...controlProps }: Props): ReactEleme
     .maxDistance(10)
     .onStart(({ x }) => {
       "worklet";
-      const isOnThumb = Math.abs(x - thumbLeft.get() - THUMB_SIZE / 2) <= GRAB_RADIUS;
+      const isOnThumb = Math.abs(getOffsetFromThumb(x)) <= GRAB_RADIUS;
       if (!isOnThumb) settleAtValue(getValueAt(x), SETTLE_DURATION_MS);
     });
 

@@ -1,15 +1,15 @@
 import { createStore, type StoreApi } from "zustand";
 
 import type { Translation } from "@/src/i18n/translation";
+import type { Severity } from "@/src/types/severity";
 
 type NoticeKey = keyof Translation["notices"];
-type NoticeSeverity = "success" | "warning" | "error";
-type Notice = { key: NoticeKey; severity: NoticeSeverity };
+type Notice = { key: NoticeKey; severity: Severity };
 
 /** Holds the notice that the toast shows, so that stores report outcomes without importing a view. */
 export type NoticesState = {
   notice: Notice | null;
-  showNotice(key: NoticeKey, severity: NoticeSeverity): void;
+  showNotice(key: NoticeKey, severity: Severity): void;
   /** Shows the current notice again, after the modal that displayed it has closed. */
   repeatNotice(): void;
   clearNotice(): void;

@@ -1,0 +1,1 @@
+export type Severity = "success" | "warning" | "error";
