@@ -1,6 +1,6 @@
 import { launchApp } from "./launch-app";
 import { SHORT_JUMP } from "./records";
-import { advanceTime, startDive } from "./user-actions";
+import { advanceTime, pressControl, startDive } from "./user-actions";
 
 /** Launches the app, starts SHORT_JUMP and lets `durationS` pass. */
 export async function launchDive(durationS: number, options: Parameters<typeof launchApp>[0] = {}) {
@@ -12,4 +12,9 @@ export async function launchDive(durationS: number, options: Parameters<typeof l
 
 export function launchDrill(durationS: number, config = {}) {
   return launchDive(durationS, { config: { practiceMode: "dialOnly", ...config } });
+}
+
+export async function stopAndReadDive(app) {
+  await pressControl("Stop");
+  return (await app.readStoredDives())[0];
 }

@@ -34,7 +34,7 @@ export async function openTab(name: string) {
 
 export async function startDive(name = "Start") {
   await pressControl(name);
-  // The frame callback is registered, activated and first timed on three successive frames.
+  // The worklets mock registers and activates the frame callback on zero-delay timers.
   await advanceTime(0.001);
 }
 
