@@ -58,7 +58,7 @@ export function Sheet({ title, onClose, children }: Props): ReactElement {
             <Animated.View entering={SlideInDown.duration(TRANSITION.duration)}>
               <Animated.View style={dragStyle}>
                 <View
-                  className="-mx-px rounded-t-panel border border-b-0 border-border bg-background px-4"
+                  className="rounded-t-panel border border-b-0 border-border bg-background px-4"
                   style={{ maxHeight, paddingBottom: bottom }}
                 >
                   <GestureDetector gesture={pan}>
